@@ -1,0 +1,9 @@
+/** An expected failure. `code` picks the words that the user reads; the message never holds an address. */
+export class Refusal extends Error {
+  constructor(code, message = code, details = {}) {
+    super(message);
+    this.name = 'Refusal';
+    this.code = code;
+    this.details = details;
+  }
+}

@@ -1,0 +1,35 @@
+import { isKoreanAirport } from '../airports/Airports.js';
+import { MINUTE } from '../time/Units.js';
+
+/** The offset that applies to a duty, as { minutes, source }. */
+export function offsetFor(duty, settings) {
+  if (duty.type !== 'flight') return { minutes: 0, source: 'start' };
+  const atAirport = settings.airportOffsetsMin[duty.depIata];
+  if (atAirport !== undefined) return { minutes: atAirport, source: 'airport' };
+  return duty.route?.every(isKoreanAirport)
+    ? { minutes: settings.showUpOffsetDomesticMin, source: 'domestic' }
+    : { minutes: settings.showUpOffsetIntlMin, source: 'international' };
+}
+
+/** Sets a duty's show-up, where that came from, and its alarm time. */
+export function applyShowUp(duty, settings) {
+  const byHand = duty.choice?.showUp;
+  const alarm = duty.choice?.alarm;
+  // A date has no time to report at.
+  if (duty.type === 'off' || duty.silence === 'allDay') return;
+  if (duty.silence !== null && alarm !== 'on' && !byHand) return;
+
+  const offset = offsetFor(duty, settings);
+  duty.showUpUtc = duty.depUtc - offset.minutes * MINUTE;
+  duty.showUpSource = offset.source;
+
+  if (byHand) {
+    duty.showUpUtc = byHand.at + Math.min(0, duty.depUtc - byHand.depUtc);
+    duty.showUpSource = 'hand';
+  } else if (duty.reportUtc !== null && duty.reportUtc < duty.showUpUtc) {
+    duty.showUpUtc = duty.reportUtc;
+    duty.showUpSource = 'roster';
+  }
+  duty.alarmEnabled = alarm !== 'off';
+  duty.fireAtUtc = duty.showUpUtc - settings.alarmLeadMin * MINUTE;
+}
