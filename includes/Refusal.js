@@ -7,3 +7,9 @@ export class Refusal extends Error {
     this.details = details;
   }
 }
+
+/** An error as a value that a screen can show. */
+export const faultOf = error =>
+  error instanceof Refusal
+    ? { code: error.code, details: error.details }
+    : { code: 'unexpected', details: {} };

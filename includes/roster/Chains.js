@@ -7,13 +7,13 @@ export function headOf(duty) {
   return head;
 }
 
-/** The duty and the silent ones that rely on its alarm. */
-export function chainFrom(head, duties) {
+/** The silent duties that rely on this one's alarm. */
+export function followersOf(head, duties) {
   const chain = new Set([head]);
   for (const duty of duties) {
     if (duty.showUpUtc === null && chain.has(duty.follows)) chain.add(duty);
   }
-  return [...chain];
+  return [...chain].slice(1);
 }
 
 export const timeOnGround = duty => duty.depUtc - endOf(duty.follows);
@@ -22,15 +22,9 @@ export const timeOnGround = duty => duty.depUtc - endOf(duty.follows);
 export const upcomingDuties = (duties, now) =>
   duties.filter(duty => duty.showUpUtc > now).sort((a, b) => a.showUpUtc - b.showUpUtc);
 
-/** The chain whose show-up has passed and whose last landing has not, or null. */
-export function currentChain(duties, now) {
-  const underWay = duties.find(duty => {
-    if (endOf(duty) <= now) return false;
-    const { showUpUtc } = headOf(duty);
-    return showUpUtc !== null && showUpUtc <= now;
-  });
-  return underWay ? chainFrom(headOf(underWay), duties) : null;
-}
+/** The first unfinished leg of the chain whose show-up has passed, or null. */
+export const currentLeg = (duties, now) =>
+  duties.find(duty => endOf(duty) > now && (headOf(duty).showUpUtc ?? Infinity) <= now) ?? null;
 
 /** The flight in the air, or else the next to leave. */
 export const nextFlight = (duties, now) =>

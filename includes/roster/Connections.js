@@ -5,9 +5,6 @@ const CONNECTION_GAP = 6 * HOUR;
 /** From this long on the ground, crew may be asleep in a hotel. */
 export const POSSIBLE_REST = 3 * HOUR;
 
-/** From this long on the ground, a silent leg points out that it can be armed. */
-export const LONG_WAIT = 4 * HOUR;
-
 export const endOf = duty => duty.arrUtc ?? duty.depUtc;
 
 const overlaps = (earlier, later) => later.depUtc < endOf(earlier) || later.depUtc === earlier.depUtc;

@@ -19,6 +19,11 @@ export function detectHomeBase(flights) {
   return [...starts].reduce((best, each) => (each[1] > best[1] ? each : best))[0];
 }
 
+/** Seoul, and every other Korean airport that the roster leaves from. */
+export const possibleBases = duties => [
+  ...new Set([SEOUL_BASE, ...duties.map(duty => baseOf(duty.depIata)).filter(isKoreanAirport)])
+];
+
 export function findNightStops(flights, homeBase) {
   const home = baseOf(homeBase);
   const stops = [];
@@ -33,7 +38,7 @@ export function findNightStops(flights, homeBase) {
       endUtc: next.depUtc,
       minutes: Math.floor((next.depUtc - arrUtc) / MINUTE),
       arrivalId: id,
-      departureId: next.id
+      departure: next
     });
   }
   return stops;

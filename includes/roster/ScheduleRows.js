@@ -1,3 +1,4 @@
+import { koreanDay } from '../time/Zones.js';
 import { headOf } from './Chains.js';
 import { endOf } from './Connections.js';
 
@@ -29,7 +30,8 @@ export function buildScheduleRows({ duties, nightStops }) {
 }
 
 /** Where the schedule opens: at today, or at the day of a flight or night stop that is still going on. */
-export function openingIndex(rows, today, now) {
+export function openingIndex(rows, now) {
+  const today = koreanDay(now);
   const isCurrent = ({ listedDay, duty, stop }) =>
     listedDay >= today || stop?.endUtc > now || (duty?.type === 'flight' && endOf(duty) > now);
   const { listedDay } = rows.find(isCurrent) ?? rows.at(-1);

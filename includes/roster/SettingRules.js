@@ -1,7 +1,7 @@
 import { isKoreanAirport } from '../airports/Airports.js';
 
 export const MAX_OFFSET_MIN = 300;
-export const THEMES = ['system', 'light', 'dark'];
+export const THEME_CHOICES = ['system', 'light', 'dark'];
 
 export const DEFAULT_SETTINGS = {
   showUpOffsetDomesticMin: 70,
@@ -42,7 +42,7 @@ const RULES = new Map([
     ]
   ],
   ['homeBase', [value => value === null || isKoreanAirport(value), 'a Korean IATA code or null']],
-  ['theme', [value => THEMES.includes(value), THEMES.join(', ')]],
+  ['theme', [value => THEME_CHOICES.includes(value), THEME_CHOICES.join(', ')]],
   ['repeatUntilDismissed', switchRule],
   ['hasSeenWelcome', switchRule],
   ['hasCheckedSum', switchRule]

@@ -1,5 +1,14 @@
-import { isKoreanAirport } from '../airports/Airports.js';
-import { MINUTE } from '../time/Units.js';
+import { isKoreanAirport, localZone } from '../airports/Airports.js';
+import { HOUR, MINUTE } from '../time/Units.js';
+import { lastLocalTime } from '../time/Zones.js';
+
+const HAND_SET_REACH = 12 * HOUR;
+
+/** The instant meant by a local time of day. Null when it is likelier a slip, such as just after departure. */
+export function handSetShowUp(duty, timeOfDay) {
+  const at = lastLocalTime(duty.depUtc, timeOfDay, localZone(duty.depIata));
+  return duty.depUtc - at <= HAND_SET_REACH ? at : null;
+}
 
 /** The offset that applies to a duty, as { minutes, source }. */
 export function offsetFor(duty, settings) {

@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Bundles only the Paper components that the app uses.
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] }
+  }
+};

@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useCrew } from '../../includes/state/EngineContext';
+import Glyph from '../ui/Glyph';
+import { THEMES } from '../ui/Themes';
+
+const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> };
+
+export default function ThemedRoot({ children }) {
+  const choice = useCrew(state => state.settings.theme);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { paper } = THEMES[choice === 'system' ? systemScheme : choice];
+
+  useEffect(() => {
+    SystemUI.setBackgroundColorAsync(paper.colors.background);
+  }, [paper]);
+
+  return (
+    <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
+      <StatusBar style={paper.dark ? 'light' : 'dark'} />
+      {children}
+    </PaperProvider>
+  );
+}

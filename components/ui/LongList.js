@@ -1,0 +1,27 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, SPACE } from './Tokens';
+
+/** The frame of a screen that is one list, with a banner that stays above it. */
+export default function LongList({ banner, ...listProps }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView style={styles.frame}>
+      {banner}
+      <View style={styles.list}>
+        <FlashList
+          renderScrollComponent={ScrollView}
+          contentContainerStyle={{ paddingBottom: SPACE.wide + bottom }}
+          {...listProps}
+        />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...COLUMN, flex: 1, gap: SPACE.small },
+  list: { flex: 1 }
+});

@@ -1,0 +1,4 @@
+// Only iOS has live activities.
+export async function startLiveActivity() {}
+
+export async function endLiveActivity() {}

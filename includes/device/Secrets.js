@@ -1,0 +1,9 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Readable by a background refresh on a locked phone, and left out of backups.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secrets = {
+  getItem: key => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, text) => SecureStore.setItemAsync(key, text, OPTIONS)
+};

@@ -1,0 +1,11 @@
+import serveFiles from 'serve-handler';
+import { listen } from '../../tests/support/feedServer.js';
+
+/** Serves a web export on loopback. Its files have hashed names, so a browser may keep them. */
+export const serveExport = (folder = 'dist/web') =>
+  listen((request, response) =>
+    serveFiles(request, response, {
+      public: folder,
+      headers: [{ source: '{_expo,assets}/**', headers: [{ key: 'Cache-Control', value: 'max-age=86400, immutable' }] }]
+    })
+  );
