@@ -19,7 +19,7 @@ export default function HoldoverResult({ conditions }) {
       <Text variant={row ? 'displaySmall' : 'titleMedium'} style={CENTRED}>
         {row ? describeRange(row) : t(conditions ? 'holdover.none' : 'holdover.needsTemperature')}
       </Text>
-      <Hint style={CENTRED}>{row ? `${SEASON} · ${row.source}` : SEASON}</Hint>
+      <Hint style={CENTRED}>{row ? `${SEASON}\n${row.source}` : SEASON}</Hint>
       {isOutOfDate && <Notice tone="danger" title={t('holdover.ended')} />}
       <Notice title={t('tool.referenceOnly')} lines={[t('holdover.limits')]} />
     </Panel>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { t } from '../../includes/locales/Translate';
-import { describeMoment, describeSpan } from '../../includes/locales/Wording';
+import { describeMoment, describeBothSpans } from '../../includes/locales/Wording';
 import { currentLeg, upcomingDuties } from '../../includes/roster/Chains';
 import { useActions, useCrew } from '../../includes/state/EngineContext';
 import { hasRealRoster } from '../../includes/state/Selectors';
@@ -19,7 +19,7 @@ import Freshness from './Freshness';
 import RosterNotices from './RosterNotices';
 import ShowUpBoard from './ShowUpBoard';
 
-const FirstSumCheck = deferred(() => import('./FirstSumCheck'));
+const FirstSumCheck = deferred(() => import('../LaterScreens'), 'FirstSumCheck');
 
 const LATER_SHOWN = 3;
 
@@ -50,7 +50,7 @@ export default function HomeScreen() {
       <StorageNotices />
       <RosterNotices />
       <SyncNotice />
-      <DutyLinks title={t('home.current')} duties={current ? [current] : []} describe={describeSpan} />
+      <DutyLinks title={t('home.current')} duties={current ? [current] : []} describe={describeBothSpans} />
       {flightToCheck && <FirstSumCheck flight={flightToCheck} />}
       <DutyLinks
         title={t('home.later')}

@@ -4,7 +4,7 @@ import {
   describeClock,
   describeDays,
   describeSilence,
-  describeSpan,
+  describeBothSpans,
   dutyName
 } from '../../includes/locales/Wording';
 import { useCrew } from '../../includes/state/EngineContext';
@@ -28,7 +28,7 @@ export default function DutyRow({ row: { duty, listedDay, joinsAbove, joinsBelow
       joinsAbove={joinsAbove}
       joinsBelow={joinsBelow}
     >
-      {!duty.isAllDay && <Text variant="bodyMedium">{describeSpan(duty, listedDay)}</Text>}
+      {!duty.isAllDay && <Text variant="bodyMedium">{describeBothSpans(duty, listedDay)}</Text>}
       {duty.isAllDay && duty.arrUtc - duty.depUtc > DAY && (
         <Text variant="bodyMedium">{describeDays(duty)}</Text>
       )}

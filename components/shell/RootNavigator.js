@@ -12,13 +12,6 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
-// The live activity opens flightcrewalarm://duty.
-const LINKING = {
-  enabled: Platform.OS === 'ios',
-  prefixes: ['flightcrewalarm://'],
-  config: { screens: { Tabs: { screens: { Duty: 'duty' } } } }
-};
-
 const DOCUMENT_TITLE = { formatter: () => t('app.name') };
 const PRELOAD_DELAY = 500;
 
@@ -65,7 +58,6 @@ export default function RootNavigator() {
       key={language}
       ref={navigation}
       theme={THEMES[dark ? 'dark' : 'light'].navigation}
-      linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}
     >

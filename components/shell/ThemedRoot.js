@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import * as SystemUI from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { dressWindow } from '../../includes/device/Window';
 import { useCrew } from '../../includes/state/EngineContext';
 import Glyph from '../ui/Glyph';
 import { THEMES } from '../ui/Themes';
@@ -11,12 +11,13 @@ const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> };
 
 export default function ThemedRoot({ children }) {
   const choice = useCrew(state => state.settings.theme);
+  const language = useCrew(state => state.language);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { paper } = THEMES[choice === 'system' ? systemScheme : choice];
 
   useEffect(() => {
-    SystemUI.setBackgroundColorAsync(paper.colors.background);
-  }, [paper]);
+    dressWindow({ background: paper.colors.background, dark: paper.dark, language });
+  }, [paper, language]);
 
   return (
     <PaperProvider theme={paper} settings={PAPER_SETTINGS}>

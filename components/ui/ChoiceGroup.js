@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
     gap: SPACE.tight,
-    paddingHorizontal: SPACE.medium,
+    paddingHorizontal: SPACE.small,
     borderWidth: 1,
     borderRadius: RADIUS.control
   },

@@ -4,27 +4,27 @@ import { useEffect, useState } from 'react';
  * A component whose code is imported when it is first drawn, or at `preload()`. React.lazy would hold
  * a fallback for 300 ms even when the code is there, and could not try again after a failure.
  */
-export function deferred(importModule) {
-  let module = null;
+export function deferred(importModule, name = 'default') {
+  let Ready = null;
 
   async function preload() {
-    module ??= await importModule();
-    return module;
+    Ready ??= (await importModule())[name];
+    return Ready;
   }
 
   function Deferred(props) {
-    const [{ loaded, error }, setOutcome] = useState({ loaded: module });
+    const [{ Loaded, error }, setOutcome] = useState({ Loaded: Ready });
 
     useEffect(() => {
-      if (loaded) return;
+      if (Loaded) return;
       preload().then(
-        result => setOutcome({ loaded: result }),
+        component => setOutcome({ Loaded: component }),
         reason => setOutcome({ error: reason })
       );
-    }, [loaded]);
+    }, [Loaded]);
 
     if (error) throw error;
-    return loaded && <loaded.default {...props} />;
+    return Loaded && <Loaded {...props} />;
   }
 
   return Object.assign(Deferred, { preload });

@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GestureRoot, ScrollView } from './Gestures';
 import { COLUMN, SPACE } from './Tokens';
 
 /** The frame of a screen that is one list, with a banner that stays above it. */
 export default function LongList({ banner, ...listProps }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={styles.frame}>
+    <GestureRoot style={styles.frame}>
       {banner}
       <View style={styles.list}>
         <FlashList
@@ -17,7 +17,7 @@ export default function LongList({ banner, ...listProps }) {
           {...listProps}
         />
       </View>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,5 +1,6 @@
 // One palette a scheme feeds Paper, the navigator and the system background.
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's own themes are not imported: its Babel plugin would then bundle every component.
+import { configureFonts } from 'react-native-paper';
 import { FONTS } from '../../includes/device/Fonts';
 import { PALETTES } from './Palettes';
 
@@ -9,16 +10,15 @@ const BOLD = { ...REGULAR, fontFamily: FONTS.bold };
 
 const fonts = configureFonts({
   config: Object.fromEntries(
-    Object.keys(MD3LightTheme.fonts).map(name => [name, /^(body|default)/.test(name) ? REGULAR : BOLD])
+    Object.keys(configureFonts()).map(name => [name, /^(body|default)/.test(name) ? REGULAR : BOLD])
   )
 });
 
-function themesFrom(
-  base,
-  { primary, onPrimary, background, surface, ink, mutedInk, outline, hairline, tones }
-) {
+function themesOf(scheme) {
+  const { primary, onPrimary, background, surface, ink, mutedInk, outline, hairline, tones } =
+    PALETTES[scheme];
+  const dark = scheme === 'dark';
   const colors = {
-    ...base.colors,
     primary,
     onPrimary,
     background,
@@ -27,25 +27,31 @@ function themesFrom(
     secondaryContainer: tones.accent[0],
     onSecondaryContainer: tones.accent[1],
     surfaceVariant: tones.neutral[0],
+    surfaceDisabled: tones.neutral[0],
     onBackground: ink,
     onSurface: ink,
     onSurfaceVariant: mutedInk,
+    onSurfaceDisabled: outline,
     outlineVariant: hairline,
     error: tones.danger[1],
     backdrop: '#05070db3',
-    elevation: { ...base.colors.elevation, level3: surface }
+    elevation: {
+      level0: 'transparent',
+      level1: surface,
+      level2: surface,
+      level3: surface,
+      level4: surface,
+      level5: surface
+    }
   };
   return {
-    paper: { ...base, roundness: 5, fonts, colors, tones },
+    paper: { version: 3, dark, roundness: 5, fonts, colors, tones },
     navigation: {
-      dark: base.dark,
+      dark,
       colors: { primary, background, card: background, text: ink, border: hairline, notification: primary },
       fonts: { regular: REGULAR, medium: BOLD, bold: BOLD, heavy: BOLD }
     }
   };
 }
 
-export const THEMES = {
-  light: themesFrom(MD3LightTheme, PALETTES.light),
-  dark: themesFrom(MD3DarkTheme, PALETTES.dark)
-};
+export const THEMES = { light: themesOf('light'), dark: themesOf('dark') };

@@ -26,7 +26,7 @@ async function readText(response) {
 }
 
 /** GETs text. Rejects with a Refusal, and never with the platform's error, which may quote the address. */
-export async function download({ url, headers }, timeLimit = TIME_LIMIT) {
+export async function download({ url, headers }) {
   const abort = new AbortController();
   const options = {
     ...UNCACHED,
@@ -46,7 +46,7 @@ export async function download({ url, headers }, timeLimit = TIME_LIMIT) {
   try {
     // On Android a read never settles after an abort, so the whole of it races the timer.
     const deadline = new Promise((_, reject) => {
-      timer = setTimeout(() => reject(new Refusal('timeout')), timeLimit);
+      timer = setTimeout(() => reject(new Refusal('timeout')), TIME_LIMIT);
     });
     return await Promise.race([request(), deadline]);
   } catch (error) {

@@ -43,16 +43,24 @@ function ShiftActivity({ title, text, since, ringAt }) {
   };
 }
 
+const TAP_URL = Linking.createURL('duty');
 const activities = createLiveActivity('ShiftActivity', ShiftActivity);
 
 /** Updates the running activity, or starts one. Rejects in the background, or when they are disabled. */
 export async function startLiveActivity(props) {
   const [running] = activities.getInstances();
   if (running) await running.update(props);
-  else activities.start(props, Linking.createURL('duty'));
+  else activities.start(props, TAP_URL);
 }
 
 export async function endLiveActivity() {
   // Ending rejects when the user has just swiped the activity away.
   await Promise.allSettled(activities.getInstances().map(activity => activity.end('immediate')));
+}
+
+/** A tap arrives as a link, which is not lost when the app was killed. */
+export function onLiveActivityTap(listener) {
+  const hear = ({ url }) => url === TAP_URL && listener();
+  hear({ url: Linking.getLinkingURL() });
+  return Linking.addEventListener('url', hear);
 }

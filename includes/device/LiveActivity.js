@@ -2,3 +2,5 @@
 export async function startLiveActivity() {}
 
 export async function endLiveActivity() {}
+
+export const onLiveActivityTap = () => ({ remove() {} });

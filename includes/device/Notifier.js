@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { Refusal } from '../Refusal';
-import { endLiveActivity, startLiveActivity } from './LiveActivity';
+import { endLiveActivity, onLiveActivityTap, startLiveActivity } from './LiveActivity';
 
 // A channel cannot change once it is made, so a change needs a new id.
 const ALARM_CHANNEL = 'alarms-v1';
@@ -151,10 +151,13 @@ export function createNotifier() {
         Notifications.clearLastNotificationResponse();
         listener(readResponse(response));
       }
-      const subscription = Notifications.addNotificationResponseReceivedListener(forward);
+      const subscriptions = [
+        Notifications.addNotificationResponseReceivedListener(forward),
+        onLiveActivityTap(() => listener({ action: 'open', target: { kind: 'shift' } }))
+      ];
       const launchedBy = Notifications.getLastNotificationResponse();
       if (launchedBy) forward(launchedBy);
-      return () => subscription.remove();
+      return () => subscriptions.forEach(subscription => subscription.remove());
     }
   };
 }

@@ -61,7 +61,7 @@ export function createNotifier() {
     prepare: async () => {},
     requestPermission: async () => globalThis.Notification?.requestPermission(),
     health: async () => ({
-      isSoundOff: navigator.userActivation?.hasBeenActive === false,
+      isSoundOff: globalThis.navigator?.userActivation?.hasBeenActive === false,
       isChannelBlocked: false
     }),
     present: async (id, body) => show(id, Date.now(), body),

@@ -33,7 +33,7 @@ export function describeChange(change) {
   const [was, becomes] = [change.was, change.becomes].map(instant =>
     instant === null ? t('changes.none') : describeMoment(instant, change.depIata)
   );
-  return `${dutyName(change)}: ${was} → ${becomes}`;
+  return `${dutyName(change)}\n${was} → ${becomes}`;
 }
 
 export const changesMessage = changes => ({

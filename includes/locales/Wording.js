@@ -25,12 +25,19 @@ export const zoneLabel = iata => (localZone(iata) === SEOUL ? 'KST' : iata);
 export const describeClock = (instant, iata, listedDay = dayNumber(instant, localZone(iata))) =>
   `${formatMarkedClock(instant, localZone(iata), listedDay)} ${zoneLabel(iata)}`;
 
-export function describeSpan(
-  { depUtc, depIata, arrUtc, arrIata },
-  listedDay = dayNumber(depUtc, localZone(depIata))
-) {
+function describeSpan({ depUtc, depIata, arrUtc, arrIata }, listedDay) {
   const start = describeClock(depUtc, depIata, listedDay);
   return arrUtc === null ? start : `${start} – ${describeClock(arrUtc, arrIata ?? depIata, listedDay)}`;
+}
+
+/** A duty's start and end, with a second line in Korean time when a clock at either end differs from Korea's. */
+export function describeBothSpans(duty, listedDay = dayNumber(duty.depUtc, localZone(duty.depIata))) {
+  const { depUtc, arrUtc, depIata, arrIata } = duty;
+  const isAbroad = [depIata, arrIata].some(
+    iata => localZone(iata).offsetAt(depUtc) !== SEOUL.offsetAt(depUtc)
+  );
+  const local = describeSpan(duty, listedDay);
+  return isAbroad ? `${local}\n${describeSpan({ depUtc, arrUtc, depIata: null }, listedDay)}` : local;
 }
 
 /** The dates of an all-day entry, whose end is the midnight after its last day. */

@@ -68,7 +68,8 @@ export function createEventReader(findZone) {
     // Backwards, so that the first line of a name wins over a stray one after it.
     for (let index = properties.length - 1; index >= 0; index--) {
       const property = properties[index];
-      const value = property[3];
+      // A wrong VALUE parameter can make an object of any line.
+      const value = typeof property[3] === 'object' ? '' : property[3];
       switch (property[0]) {
         case 'dtstart':
           event.start = timeOf(property, value);
@@ -101,7 +102,7 @@ export function createEventReader(findZone) {
           event.replaces = { time: timeOf(property, value), andLater: /FUTURE/i.test(property[1].range) };
           break;
         case 'rrule':
-          repeatOf(event).rules.push(value);
+          repeatOf(event).rules.push(property[3]);
           break;
         case 'rdate':
           repeatOf(event).added.push(timesOf(property));

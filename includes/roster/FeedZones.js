@@ -13,7 +13,7 @@ const AMBIGUOUS_ABBREVIATION = /^[^EMH]ST$/i;
 function clockChanges(observance, expandRule, now) {
   const valueOf = name => findProperty(observance, name)?.[3];
   const [before, after] = ['tzoffsetfrom', 'tzoffsetto'].map(
-    name => valueOf(name) && zoneNamed(`UTC${String(valueOf(name)).slice(0, 6)}`)
+    name => typeof valueOf(name) === 'string' && zoneNamed(`UTC${valueOf(name).slice(0, 6)}`)
   );
   const start = readWallTime(valueOf('dtstart'))?.wall;
   if (!before || !after || start === undefined) return null;

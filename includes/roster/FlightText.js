@@ -1,5 +1,6 @@
 // Finds flight numbers and routes in plain text (see PlainText.js).
 import { isKnownAirport } from '../airports/Airports.js';
+import { memoize } from '../Memoize.js';
 
 const AIRCRAFT =
   /\b(?:(?:A[23]\d[\dA-Z]|B7\d[\dA-Z]|B3\dM|E1[79][05])[A-Z]?(?:-\d{1,4}[A-Z]{0,2})?|HL ?\d{4})\b/g;
@@ -9,8 +10,9 @@ const FLIGHT_NUMBER =
   /\b(?:[A-Z][A-Z\d]|\d[A-Z]) ?\d{1,4}(?!:\d)(?:[A-Z]?\b|(?=[A-Z]{3}(?:-[A-Z]{3}\b| [A-Z]{3}(?: |$))))/;
 const TIMES = /\b\d\d?:\d\d|\b[0-2]\d[0-5]\d[LZ]?-[0-2]\d[0-5]\d[LZ]?/g;
 const LOOSE_NUMBER = /\b(?:(?!FLT)[A-Z]{3} ?)?\d{1,4}[A-Z]?(?![A-Z\d가-힣])/;
-// Three letters, then perhaps times, then three letters.
-const SPACED_PAIR = /(?<![A-Z])([A-Z]{3})(?:[ \d:-]|(?<=\d ?)(?:LT?|Z|KST|UTC)\b)+(?=([A-Z]{3})(?![A-Z]))/g;
+// Three letters, then perhaps times or Korean place names, then three letters.
+const SPACED_PAIR =
+  /(?<![A-Z])([A-Z]{3})(?:[ \d:가-힣-]|(?<=\d ?)(?:LT?|Z|KST|UTC)\b)+(?=([A-Z]{3})(?![A-Z]))/g;
 
 export const withoutAircraft = text => text.replace(AIRCRAFT, '').replace(/^[ -]+/, '');
 
@@ -26,13 +28,12 @@ export function findLooseNumber(text) {
   return match && match[0].replace(' ', '');
 }
 
+const toRoute = memoize(run => (new Set(run.split('-')).size > 1 ? run.split('-') : null));
+
 /** The first run of joined codes that goes somewhere. */
 export function findJoinedRoute(text) {
-  for (const run of text.match(JOINED_ROUTE) ?? []) {
-    const codes = run.split('-');
-    if (codes[0] !== codes[1] || new Set(codes).size > 1) return codes;
-  }
-  return null;
+  const run = text.match(JOINED_ROUTE)?.find(toRoute);
+  return run ? toRoute(run) : null;
 }
 
 /** Two known airports side by side, and the way back if that follows. */

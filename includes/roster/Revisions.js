@@ -19,6 +19,7 @@ export function latestRevisions(events) {
       revisedUids.add(event.uid);
     }
   }
+  if (revisedUids.size === 0) return events;
   return events.filter(
     event => !revisedUids.has(event.uid) || !(event.sequence < highest.get(revisionKey(event)))
   );

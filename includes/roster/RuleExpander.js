@@ -3,8 +3,8 @@ import { DAY } from '../time/Units.js';
 import { toWall, UTC } from '../time/Zones.js';
 import { readWallTime } from './WallTime.js';
 
-const STEPS_PER_RULE = 5000;
-const STEPS_PER_FEED = 60000;
+const STEPS_PER_RULE = 10000;
+const STEPS_PER_FEED = 100000;
 const FIXED_PERIODS = { DAILY: DAY, WEEKLY: 7 * DAY };
 
 function lastWallTime(until, zone) {
@@ -30,14 +30,19 @@ export function createRuleExpander() {
   let feedSteps = 0;
   let ruleSteps = 0;
 
-  function countStep() {
-    if (++ruleSteps > STEPS_PER_RULE || ++feedSteps > STEPS_PER_FEED) throw new RangeError('endless rule');
+  function countStep(size = 1) {
+    if ((ruleSteps += size) > STEPS_PER_RULE || (feedSteps += size) > STEPS_PER_FEED)
+      throw new RangeError('endless rule');
   }
 
   class BoundedIterator extends ICAL.RecurIterator {
     check_contracting_rules() {
       countStep();
       return super.check_contracting_rules();
+    }
+    increment_monthday(days) {
+      countStep(Math.ceil(days / 31));
+      return super.increment_monthday(days);
     }
     increment_month() {
       countStep();

@@ -43,9 +43,8 @@ export function createArming(store, records, { notifier, surroundings }) {
 
     const state = store.getState();
     const now = Date.now();
-    const wanted = wantedRings(activeAlarms(state, now), state.settings, now).filter(
-      ring => ring.fireAt > now
-    );
+    // A ring of this very instant is sounding already.
+    const wanted = wantedRings(activeAlarms(state, now), state.settings, now + 1);
     // A plan made without some of the user's data must not undo one that was made with it.
     const onlyAdd = PLAN_INPUTS.some(name => isLocked(state.storageFaults, name));
     const rings = await reconcileRings(notifier, wanted, { describe, onlyAdd });

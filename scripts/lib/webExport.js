@@ -6,6 +6,11 @@ export const serveExport = (folder = 'dist/web') =>
   listen((request, response) =>
     serveFiles(request, response, {
       public: folder,
-      headers: [{ source: '{_expo,assets}/**', headers: [{ key: 'Cache-Control', value: 'max-age=86400, immutable' }] }]
+      headers: [
+        {
+          source: '{_expo,assets}/**',
+          headers: [{ key: 'Cache-Control', value: 'max-age=86400, immutable' }]
+        }
+      ]
     })
   );

@@ -1,0 +1,2 @@
+// A browser handles its own scrolling.
+export { View as GestureRoot, ScrollView } from 'react-native';

@@ -1,0 +1,5 @@
+import * as SystemUI from 'expo-system-ui';
+
+export function dressWindow({ background }) {
+  SystemUI.setBackgroundColorAsync(background);
+}
