@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import RingingDialog from './components/alarm/RingingDialog';
 import RootNavigator from './components/shell/RootNavigator';
@@ -9,8 +9,9 @@ import { EngineContext } from './includes/state/EngineContext';
 export default function App({ engine }) {
   const isLoaded = useStore(engine.store, state => state.isLoaded);
 
-  // In an effect, so that the cached countdown is drawn before anything touches the network.
-  useEffect(() => (isLoaded ? engine.launch() : undefined), [engine, isLoaded]);
+  // Deferred, so that the cached countdown is drawn before alarms are set or the network is touched.
+  const isDrawn = useDeferredValue(isLoaded, false);
+  useEffect(() => (isDrawn ? engine.launch() : undefined), [engine, isDrawn]);
 
   if (!isLoaded) return null;
   return (

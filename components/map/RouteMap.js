@@ -10,7 +10,8 @@ import OutlineMap from './OutlineMap';
 import TileMap from './TileMap';
 
 export default function RouteMap({ route }) {
-  const shape = useMemo(() => route && routeShape(route), [route]);
+  const codes = route?.join();
+  const shape = useMemo(() => codes && routeShape(codes.split(',')), [codes]);
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * SPACE.medium;
   const size = { width, height: Math.round(width * 0.8) };
 
@@ -31,7 +32,7 @@ export default function RouteMap({ route }) {
         <View role="img" accessible aria-label={t('map.picture', { names })}>
           <OutlineMap shape={shape} {...size} />
         </View>
-        <TileMap key={route.join()} shape={shape} {...size} />
+        <TileMap key={codes} shape={shape} {...size} />
       </View>
       <Hint
         style={CENTRED}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { t } from '../../includes/locales/Translate';
 import { buildScheduleRows, openingIndex } from '../../includes/roster/ScheduleRows';
 import { useCrew } from '../../includes/state/EngineContext';
@@ -19,7 +19,7 @@ function renderRow({ item }) {
   return <Row row={item} />;
 }
 
-function ScheduleList({ rows }) {
+const ScheduleList = memo(function ScheduleList({ rows }) {
   const showsSample = useCrew(isSample);
   const [firstIndex] = useState(() => openingIndex(rows, Date.now()));
   return (
@@ -32,11 +32,13 @@ function ScheduleList({ rows }) {
       initialScrollIndex={firstIndex}
     />
   );
-}
+});
 
 export default function ScheduleScreen() {
-  const plan = useCrew(state => state.plan);
-  const source = useCrew(state => state.roster.source);
+  // The plan mostly changes from another screen, whose tap should not wait for this list.
+  const { plan, source } = useDeferredValue(
+    useCrew(state => ({ plan: state.plan, source: state.roster.source }))
+  );
   const rows = useMemo(() => buildScheduleRows(plan), [plan]);
 
   if (rows.length > 0) return <ScheduleList key={source} rows={rows} />;

@@ -4,7 +4,7 @@ import { DAY, MINUTE } from '../time/Units.js';
 import { isAnswered } from './Answers.js';
 import { toldLateAt } from './Ledger.js';
 
-const MAX_RINGS = 60;
+export const MAX_RINGS = 60;
 const FOLLOW_UP_DELAYS = [5 * MINUTE, 10 * MINUTE, 15 * MINUTE];
 // Follow-ups for every alarm would leave room for only 15 duties.
 const ALARMS_WITH_FOLLOW_UPS = 5;

@@ -1,6 +1,6 @@
 import { MINUTE } from '../time/Units.js';
 import { alarmState, ringTime } from './Answers.js';
-import { ringId } from './Queue.js';
+import { MAX_RINGS, ringId } from './Queue.js';
 
 // Long enough to cover the follow-ups.
 const RINGING_SPAN = 20 * MINUTE;
@@ -17,11 +17,7 @@ export const findRinging = (alarms, now) =>
  * What can honestly be said of an alarm, as { name, at }. "set" and "snoozed" mean that the last arming
  * run scheduled it and read it back.
  */
-export function alarmStatus(
-  { key, fireAt, answer, isLate },
-  { permission, isChannelBlocked, rings, isBusy },
-  now
-) {
+export function alarmStatus({ key, fireAt, answer, isLate }, { permission, isChannelBlocked, rings }, now) {
   const state = alarmState(fireAt, answer, now);
   const at = ringTime(fireAt, answer);
   const ring = rings.get(ringId(state === 'snoozed' ? 'snooze' : 'alarm', key));
@@ -30,7 +26,9 @@ export function alarmStatus(
   if (state === 'firing') return { name: isLate ? 'late' : 'due', at };
   if (permission === null) return { name: 'setting', at };
   if (permission !== 'granted' || isChannelBlocked) return { name: 'blocked', at };
-  if (ring?.fireAt === at && ring.isSet) return { name: state === 'snoozed' ? 'snoozed' : 'set', at };
-  if (isBusy) return { name: 'setting', at };
-  return { name: ring ? 'failed' : 'queued', at };
+  if (ring?.fireAt === at)
+    return { name: !ring.isSet ? 'failed' : state === 'snoozed' ? 'snoozed' : 'set', at };
+
+  const isBeyondQueue = rings.size === MAX_RINGS && at >= [...rings.values()].at(-1).fireAt;
+  return { name: isBeyondQueue ? 'queued' : 'setting', at };
 }

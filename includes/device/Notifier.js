@@ -2,8 +2,8 @@
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { Refusal } from '../Refusal';
 import { endLiveActivity, onLiveActivityTap, startLiveActivity } from './LiveActivity';
+import { createScheduleGuard } from './ScheduleGuard';
 
 // A channel cannot change once it is made, so a change needs a new id.
 const ALARM_CHANNEL = 'alarms-v1';
@@ -22,7 +22,8 @@ export function readResponse({ actionIdentifier, notification }) {
   return { action: ACTIONS.includes(actionIdentifier) ? actionIdentifier : 'open', target, rangAt: fireAt };
 }
 
-function readPermission({ status, granted, canAskAgain }) {
+async function readPermission() {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === 'granted') return 'granted';
   // Android 13 says "denied" before it has ever asked.
   return canAskAgain && !granted ? 'undetermined' : 'denied';
@@ -58,9 +59,8 @@ async function prepareChannels(labels) {
   });
 }
 
-const permission = async () => readPermission(await Notifications.getPermissionsAsync());
-
 export function createNotifier() {
+  const { permission, assertCanSchedule } = createScheduleGuard(readPermission);
   // With no handler, a notification that comes while the app is open is dropped.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -107,9 +107,7 @@ export function createNotifier() {
     },
 
     async schedule(id, fireAt, body) {
-      if ((await permission()) !== 'granted') throw new Refusal('noPermission');
-      // Android would answer a past date by removing the alarm, and report success.
-      if (fireAt <= Date.now()) throw new Refusal('inThePast');
+      await assertCanSchedule(fireAt);
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: alarmContent(fireAt, body),

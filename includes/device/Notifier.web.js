@@ -1,17 +1,18 @@
 // The browser's Notifier. It rings only while the page is open.
 import { Asset } from 'expo-asset';
 import alarmSound from '../../assets/sounds/show_up.wav';
-import { Refusal } from '../Refusal';
 import { MINUTE } from '../time/Units';
 import { endLiveActivity, startLiveActivity } from './LiveActivity';
+import { createScheduleGuard } from './ScheduleGuard';
 
-async function permission() {
+async function readPermission() {
   // A browser with no notifications can still play the sound and show the app's own dialog.
   const state = globalThis.Notification?.permission ?? 'granted';
   return state === 'default' ? 'undetermined' : state;
 }
 
 export function createNotifier() {
+  const { permission, assertCanSchedule } = createScheduleGuard(readPermission);
   const waiting = new Map();
   const listeners = new Set();
   let shown = [];
@@ -69,8 +70,7 @@ export function createNotifier() {
     pending: async () => Array.from(waiting, ([id, { fireAt }]) => ({ id, fireAt })),
 
     async schedule(id, fireAt, body) {
-      if ((await permission()) !== 'granted') throw new Refusal('noPermission');
-      if (fireAt <= Date.now()) throw new Refusal('inThePast');
+      await assertCanSchedule(fireAt);
       wait(id, fireAt, body);
     },
 

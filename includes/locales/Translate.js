@@ -1,4 +1,5 @@
 import { I18n } from 'i18n-js';
+import { memoize } from '../Memoize.js';
 import en from './English.js';
 import ko from './Korean.js';
 
@@ -11,4 +12,7 @@ export function chooseLanguage(preferred) {
   return i18n.locale;
 }
 
-export const t = (key, values) => i18n.t(key, values);
+// Most strings have no values, and a look-up in i18n-js is slow enough to show in a list.
+const fixedStrings = memoize(locale => memoize(key => i18n.t(key, { locale })));
+
+export const t = (key, values) => (values ? i18n.t(key, values) : fixedStrings(i18n.locale)(key));

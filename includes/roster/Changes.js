@@ -18,7 +18,9 @@ const changeOf = (duty, was, becomes) => ({
 
 /** The show-ups of the next seven days that a sync added, moved or removed. */
 export function findChanges(before, after, now) {
-  const isNear = instant => instant !== null && instant > now && instant <= now + NOTICE_REACH;
+  // A show-up that has passed still matters until its duty starts.
+  const isNear = (showUp, depUtc) => Boolean(showUp) && depUtc > now && showUp <= now + NOTICE_REACH;
+  const wasNear = removal => isNear(removal?.was, removal?.depUtc);
   const removals = before
     .filter(duty => duty.depUtc > now - NOTICE_REACH)
     .map(duty => changeOf(duty, duty.showUpUtc, null));
@@ -26,9 +28,9 @@ export function findChanges(before, after, now) {
   const matched = new Set(matches.values());
 
   return after
-    .filter(duty => isNear(duty.showUpUtc) || isNear(matches.get(duty)?.was ?? null))
+    .filter(duty => isNear(duty.showUpUtc, duty.depUtc) || wasNear(matches.get(duty)))
     .map(duty => changeOf(duty, matches.get(duty)?.was ?? null, duty.showUpUtc))
-    .concat(removals.filter(removal => !matched.has(removal) && isNear(removal.was)))
+    .concat(removals.filter(removal => !matched.has(removal) && wasNear(removal)))
     .filter(change => change.was !== change.becomes);
 }
 

@@ -60,7 +60,13 @@ function classifyTimed(title, location) {
   if (isTraining) return notFlight('ground');
   if (SAYS.report.test(title)) return notFlight('report');
   if (SAYS.notDuty.test(title)) return notFlight('notDuty');
-  return flightNo ? flight(flightNo, null) : notFlight('ground');
+  if (flightNo) return flight(flightNo, null);
+
+  // Read as ground, "KAL017 ICN LAX" would ring after its show-up.
+  const [firstWord] = title.split(' ');
+  const spacedRoute =
+    findLooseNumber(firstWord) === firstWord && findSpacedRoute(title.slice(firstWord.length));
+  return spacedRoute ? flight(firstWord, spacedRoute) : notFlight('ground');
 }
 
 /** { type, flightNo, route, atHome }. The type is flight, standby, off, ground, report or notDuty. */

@@ -51,7 +51,7 @@ export function createArming(store, records, { notifier, surroundings }) {
 
     await tellOfLateAlarms(state, rings, now);
     await attempt(() => showShift(state.alarms.shift, now));
-    store.update({ now: Date.now(), arming: { ...health, permission, rings, isBusy: waiting !== null } });
+    store.update({ now: Date.now(), arming: { ...health, permission, rings } });
   }
 
   let latest = Promise.resolve();
@@ -59,8 +59,6 @@ export function createArming(store, records, { notifier, surroundings }) {
 
   // Calls during a run share the one run that follows it.
   return function arm() {
-    if (!store.getState().arming.isBusy)
-      store.update({ arming: { ...store.getState().arming, isBusy: true } });
     waiting ??= latest = latest.then(() => {
       waiting = null;
       return attempt(run);

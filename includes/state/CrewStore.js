@@ -24,7 +24,7 @@ export function createCrewStore({ notifier }) {
     isFetchingNews: false,
     newsFault: null,
     // What the last arming run found. `rings` maps each wanted ring's id to { fireAt, isSet }.
-    arming: { isBusy: true, permission: null, isSoundOff: false, isChannelBlocked: false, rings: new Map() },
+    arming: { permission: null, isSoundOff: false, isChannelBlocked: false, rings: new Map() },
     // The alarm whose notification was tapped, until its screen is open.
     tappedAlarm: null
   }));

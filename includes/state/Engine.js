@@ -19,7 +19,6 @@ export function createEngine(device) {
   const arm = createArming(store, records, device);
 
   async function commit(change) {
-    store.update({ arming: { ...store.getState().arming, isBusy: true } });
     await records.save(change);
     await arm();
   }

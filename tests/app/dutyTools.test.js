@@ -1,4 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import * as WebBrowser from 'expo-web-browser';
+import { Platform } from 'react-native';
 import { Refusal } from '../../includes/Refusal';
 import {
   expectNoText,
@@ -6,6 +8,7 @@ import {
   openLinkedApp,
   openTab,
   openTool,
+  perform,
   pickTime,
   reopenApp,
   tap,
@@ -30,6 +33,18 @@ test('00:30Z entered at 23:50Z is tomorrow, a past alarm is refused, and the shi
   await reopenApp(phone);
   await openTab('Duty');
   expectText('Scheduled', 'Alarm set · 00:10Z', '15:50:00');
+});
+
+test('on Android the takeoff time comes from a 24-hour dialog in UTC', async () => {
+  await openLinkedApp([]);
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await openTab('Duty');
+  await tap(/Takeoff time/);
+  const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
+  await perform(() => dialog.onValueChange({}, new Date('2020-01-02T22:15Z')));
+  platform.restore();
+  expect(dialog).toMatchObject({ is24Hour: true, timeZoneName: 'UTC' });
+  expectText(/^Takeoff Sun 28 Feb 22:15Z/);
 });
 
 describe('holdover', () => {

@@ -24,6 +24,8 @@ const TITLES = [
   ['AA12 DAY-SBY', 'flight AA12 DAY-SBY'],
   ['SA1 JNB-CPT', 'flight SA1 JNB-CPT'],
   ['KAL017 ICN-LAX', 'flight KAL017 ICN-LAX'],
+  ['KAL017 ICN LAX', 'flight KAL017 ICN-LAX'],
+  ['2 DAY OFF', 'off'],
   ['FLT 131 ICN-NRT', 'flight 131 ICN-NRT'],
   ['131', 'flight 131 ICN-NRT', 'ICN-NRT'],
   ['ICN-NRT', 'flight ICN-NRT', 'Terminal 2'],

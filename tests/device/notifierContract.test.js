@@ -1,5 +1,5 @@
 import '../support/mockNativeNotifications';
-import { createNotifier as createPhoneNotifier } from '../../includes/device/Notifier';
+import { createNotifier as createPhoneNotifier } from '../../includes/device/Notifier.js';
 import { createNotifier as createBrowserNotifier } from '../../includes/device/Notifier.web';
 import { DAY, MINUTE } from '../../includes/time/Units';
 import { NOW } from '../support/calendars';

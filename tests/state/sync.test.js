@@ -79,6 +79,13 @@ test('changes within seven days add up until they are dismissed', async () => {
   ]);
 });
 
+test('a flight that is added after its show-up has passed is a change too', async () => {
+  const { phone, app } = await linkedPhone([JEJU]);
+  phone.publish(JEJU, event('KE1815 GMP-PUS', '02-28 13:00'));
+  await app.sync();
+  expect(changes(app)).toEqual([['KE1815', null, kst('02-28 11:50')]]);
+});
+
 test('a flight renamed after it has flown is not kept twice', async () => {
   const { phone, app } = await linkedPhone([JEJU]);
   jest.setSystemTime(NOW + DAY + HOUR);

@@ -6,7 +6,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 jest.mock('@react-native-vector-icons/material-design-icons', () => 'Icon');
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() }
+}));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: require('../../app.json').expo }));
 

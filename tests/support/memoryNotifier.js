@@ -1,9 +1,10 @@
-import { Refusal } from '../../includes/Refusal.js';
+import { createScheduleGuard } from '../../includes/device/ScheduleGuard.js';
 
 /** The in-memory Notifier. Beside the interface it has `rung`, `liveActivity`, `setup` and `respond`. */
 export function createMemoryNotifier() {
   const waiting = new Map();
   const listeners = new Set();
+  const { permission, assertCanSchedule } = createScheduleGuard(() => notifier.setup.permission);
 
   const notifier = {
     isPhone: true,
@@ -13,7 +14,7 @@ export function createMemoryNotifier() {
     setup: { permission: 'granted', isSoundOff: false, isChannelBlocked: false },
 
     prepare: async () => {},
-    permission: async () => notifier.setup.permission,
+    permission,
     health: async () => ({
       isSoundOff: notifier.setup.isSoundOff,
       isChannelBlocked: notifier.setup.isChannelBlocked
@@ -41,8 +42,7 @@ export function createMemoryNotifier() {
       waiting.delete(id);
     },
     async schedule(id, fireAt, body) {
-      if (notifier.setup.permission !== 'granted') throw new Refusal('noPermission');
-      if (fireAt <= Date.now()) throw new Refusal('inThePast');
+      await assertCanSchedule(fireAt);
       clearTimeout(waiting.get(id)?.timer);
       const ring = () => waiting.delete(id) && notifier.present(id, body);
       waiting.set(id, { fireAt, timer: timerAt(fireAt, ring) });
