@@ -12,8 +12,8 @@ const PAPER_SETTINGS = { icon: props => <Glyph {...props} /> };
 export default function ThemedRoot({ children }) {
   const choice = useCrew(state => state.settings.theme);
   const language = useCrew(state => state.language);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const { paper } = THEMES[choice === 'system' ? systemScheme : choice];
+  const phoneScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { paper } = THEMES[choice === 'system' ? phoneScheme : choice];
 
   useEffect(() => {
     dressWindow({ background: paper.colors.background, dark: paper.dark, language });

@@ -2,7 +2,7 @@
 // An answer is { at, rangAt, snoozedUntil, snoozeCount }; snoozedUntil is null once dismissed.
 import { MINUTE, SECOND } from '../time/Units.js';
 
-export const SNOOZE = 5 * MINUTE;
+const SNOOZE = 5 * MINUTE;
 
 /** iOS rounds a trigger down to the second, so times that we choose are whole seconds. */
 export const wholeSecondAfter = (now, span) => Math.ceil((now + span) / SECOND) * SECOND;

@@ -1,20 +1,10 @@
 // Questions about a plan's duties. A chain is a duty with all the silent work that follows it.
 import { endOf } from './Connections.js';
 
-export function headOf(duty) {
-  let head = duty;
-  while (head.silence === 'follows' && head.showUpUtc === null) head = head.follows;
-  return head;
-}
+export const headOf = duty => duty.reliesOn ?? duty;
 
 /** The silent duties that rely on this one's alarm. */
-export function followersOf(head, duties) {
-  const chain = new Set([head]);
-  for (const duty of duties) {
-    if (duty.showUpUtc === null && chain.has(duty.follows)) chain.add(duty);
-  }
-  return [...chain].slice(1);
-}
+export const followersOf = (head, duties) => duties.filter(duty => duty.reliesOn === head);
 
 export const timeOnGround = duty => duty.depUtc - endOf(duty.follows);
 

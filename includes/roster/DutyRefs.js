@@ -1,4 +1,5 @@
 // A ref names a duty well enough to find it again after a sync, even when the feed changes its UIDs.
+import { memoize } from '../Memoize.js';
 import { koreanDay } from '../time/Zones.js';
 import { toPlainText } from './PlainText.js';
 
@@ -10,20 +11,21 @@ const labelOf = duty =>
 
 export const refTo = duty => ({ id: duty.id, label: labelOf(duty), depUtc: duty.depUtc });
 
+const listsByLabel = () => memoize(() => []);
+
 /** Pairs refs with duties, one to one, as a Map from duty to ref. */
 export function matchRefs(refs, duties) {
   const matches = new Map();
   if (refs.length === 0) return matches;
 
   const byId = new Map(refs.map(ref => [ref.id, null]));
-  const byDay = new Map(refs.map(ref => [koreanDay(ref.depUtc), new Map()]));
+  const byDay = new Map(refs.map(ref => [koreanDay(ref.depUtc), listsByLabel()]));
   for (const duty of duties) {
     if (byId.has(duty.id)) byId.set(duty.id, duty);
-    const byLabel = byDay.get(koreanDay(duty.depUtc));
-    byLabel?.set(labelOf(duty), [...(byLabel.get(labelOf(duty)) ?? []), duty]);
+    byDay.get(koreanDay(duty.depUtc))?.(labelOf(duty)).push(duty);
   }
 
-  const lookalikes = ref => byDay.get(koreanDay(ref.depUtc)).get(ref.label) ?? [];
+  const lookalikes = ref => byDay.get(koreanDay(ref.depUtc))(ref.label);
   const unchanged = ref => lookalikes(ref).find(duty => duty.id === ref.id);
   const renumbered = ref => lookalikes(ref).find(duty => duty.depUtc === ref.depUtc);
   const retimed = ref => lookalikes(ref).find(duty => !matches.has(duty));

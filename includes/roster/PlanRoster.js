@@ -1,4 +1,5 @@
 import { koreanDay } from '../time/Zones.js';
+import { headOf } from './Chains.js';
 import { NO_CHOICES } from './Choices.js';
 import { linkFlights } from './Connections.js';
 import { matchRefs, titleKey } from './DutyRefs.js';
@@ -29,6 +30,8 @@ const toDuty = (entry, silentTitles) => ({
   // Why it has no alarm by default: off, allDay, wholeDay, atHome, title or follows.
   silence: ownSilence(entry, silentTitles),
   follows: null,
+  // For silent work that follows other work: the duty whose alarm stands for it.
+  reliesOn: null,
   isConnection: false,
   isTurnaround: false,
   overlaps: false,
@@ -46,7 +49,10 @@ export function planRoster(entries, settings, choices = NO_CHOICES) {
 
   linkFlights(flights);
   for (const [duty, choice] of matchRefs(choices.duties, duties)) duty.choice = choice;
-  duties.forEach(duty => applyShowUp(duty, settings));
+  for (const duty of duties) {
+    applyShowUp(duty, settings);
+    if (duty.follows && duty.showUpUtc === null) duty.reliesOn = headOf(duty.follows);
+  }
 
   const detectedBase = detectHomeBase(flights);
   return { duties, nightStops: findNightStops(flights, settings.homeBase ?? detectedBase), detectedBase };

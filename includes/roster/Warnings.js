@@ -1,16 +1,14 @@
 import { HOUR } from '../time/Units.js';
-import { headOf, timeOnGround } from './Chains.js';
+import { timeOnGround } from './Chains.js';
 import { isGarbled } from './PlainText.js';
 
 const LONG_WAIT = 4 * HOUR;
 
-const followsSilently = duty => duty.silence === 'follows' && duty.showUpUtc === null;
-
 const CHECKS = {
   overlap: duty => duty.overlaps,
   moved: duty => duty.showUpSource === 'hand' && duty.choice.showUp.depUtc !== duty.depUtc,
-  chainOff: duty => followsSilently(duty) && !headOf(duty).alarmEnabled,
-  longWait: duty => followsSilently(duty) && timeOnGround(duty) >= LONG_WAIT,
+  chainOff: duty => duty.reliesOn && !duty.reliesOn.alarmEnabled,
+  longWait: duty => duty.reliesOn && timeOnGround(duty) >= LONG_WAIT,
   garbled: isGarbled
 };
 

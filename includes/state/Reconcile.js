@@ -43,7 +43,9 @@ export async function reconcileRings(notifier, wanted, { describe, onlyAdd }) {
       scheduled.add(id);
     });
   }
-  await cancelAll(leftovers);
+  // When a feed renames a duty and its new ring fails, the old one is all that the user has.
+  const failedTimes = new Set(wanted.filter(ring => !scheduled.has(ring.id)).map(ring => ring.fireAt));
+  await cancelAll(leftovers.filter(id => !failedTimes.has(before.get(id))));
 
   const after = await readPending();
   const isSet = ({ id, fireAt }) =>

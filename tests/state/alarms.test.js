@@ -157,6 +157,12 @@ describe('arming', () => {
     expect(await minutesAfterAlarm(phone)).toEqual([30]);
   });
 
+  test("keeps a renamed duty's old alarm when its new one cannot be set", async () => {
+    const linked = await linkedPhone([JEJU]);
+    linked.phone.notifier.schedule = () => Promise.reject(new Error('refused'));
+    expect(await syncTo(linked, JEJU.replace('UID:', 'UID:new '))).toEqual([ALARM]);
+  });
+
   test('does not cancel an alarm that is due and not yet delivered', async () => {
     const { phone } = await linkedPhone([JEJU]);
     jest.setSystemTime(ALARM + 1000);
