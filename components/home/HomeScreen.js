@@ -11,6 +11,7 @@ import PermissionNotice from '../alarm/PermissionNotice';
 import NoDuties from '../roster/NoDuties';
 import StorageNotices from '../roster/StorageNotices';
 import SyncNotice from '../roster/SyncNotice';
+import AfterPaint from '../ui/AfterPaint';
 import { deferred } from '../ui/Deferred';
 import Page from '../ui/Page';
 import Panel from '../ui/Panel';
@@ -45,21 +46,23 @@ export default function HomeScreen() {
     <Page refreshControl={<RefreshControl refreshing={isPulling} onRefresh={pullToRefresh} />}>
       <Freshness />
       {upcoming.length > 0 ? <ShowUpBoard duty={upcoming[0]} /> : <NoDuties />}
-      <PermissionNotice />
-      <FailedRingsNotice />
-      <StorageNotices />
-      <RosterNotices />
-      <SyncNotice />
-      <DutyLinks title={t('home.current')} duties={current ? [current] : []} describe={describeBothSpans} />
-      {flightToCheck && <FirstSumCheck flight={flightToCheck} />}
-      <DutyLinks
-        title={t('home.later')}
-        duties={upcoming.slice(1, 1 + LATER_SHOWN)}
-        describe={describeLater}
-      />
-      <Panel>
-        <AlarmCheckLink />
-      </Panel>
+      <AfterPaint>
+        <PermissionNotice />
+        <FailedRingsNotice />
+        <StorageNotices />
+        <RosterNotices />
+        <SyncNotice />
+        <DutyLinks title={t('home.current')} duties={current ? [current] : []} describe={describeBothSpans} />
+        {flightToCheck && <FirstSumCheck flight={flightToCheck} />}
+        <DutyLinks
+          title={t('home.later')}
+          duties={upcoming.slice(1, 1 + LATER_SHOWN)}
+          describe={describeLater}
+        />
+        <Panel>
+          <AlarmCheckLink />
+        </Panel>
+      </AfterPaint>
     </Page>
   );
 }

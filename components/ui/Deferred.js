@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import AfterPaint from './AfterPaint';
 
 /**
  * A component whose code is imported when it is first drawn, or at `preload()`. React.lazy would hold
@@ -24,7 +25,13 @@ export function deferred(importModule, name = 'default') {
     }, [Loaded]);
 
     if (error) throw error;
-    return Loaded && <Loaded {...props} />;
+    return (
+      Loaded && (
+        <AfterPaint>
+          <Loaded {...props} />
+        </AfterPaint>
+      )
+    );
   }
 
   return Object.assign(Deferred, { preload });

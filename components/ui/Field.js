@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import FieldFrame from './FieldFrame';
-import { RADIUS } from './Tokens';
+import { RADIUS, SPACE, TOUCH_SIZE } from './Tokens';
 
 /** A keypad with a minus sign. The number pads of iOS and of phone browsers have none. */
 export const SIGNED_KEYPAD = Platform.select({
@@ -15,19 +15,27 @@ export const SIGNED_KEYPAD = Platform.select({
 export default function Field({ control, name, validate, label, ...inputProps }) {
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const { ref, value, onChange } = field;
+  const { colors, fonts, dark } = useTheme();
+  const look = {
+    fontFamily: fonts.bodyLarge.fontFamily,
+    color: colors.onSurface,
+    backgroundColor: colors.background,
+    borderColor: fieldState.invalid ? colors.error : colors.outline
+  };
+
   return (
     <FieldFrame label={label} error={fieldState.error}>
       <TextInput
         ref={ref}
-        mode="outlined"
         aria-label={label}
         value={value}
         onChangeText={onChange}
-        error={fieldState.invalid}
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="off"
-        outlineStyle={styles.outline}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        placeholderTextColor={colors.onSurfaceVariant}
+        style={[styles.input, look]}
         {...inputProps}
       />
     </FieldFrame>
@@ -35,5 +43,11 @@ export default function Field({ control, name, validate, label, ...inputProps })
 }
 
 const styles = StyleSheet.create({
-  outline: { borderRadius: RADIUS.control }
+  input: {
+    minHeight: TOUCH_SIZE,
+    padding: SPACE.medium,
+    fontSize: 17,
+    borderWidth: 1,
+    borderRadius: RADIUS.control
+  }
 });

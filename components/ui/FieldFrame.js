@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { SPACE } from './Tokens';
 
-/** A label above an input and its error below. Paper's floating label would clip long words. */
+/** A label above an input and its error below. Paper's own input clips long labels and is slow to draw. */
 export default function FieldFrame({ label, error, children }) {
   const { colors } = useTheme();
   return (

@@ -49,7 +49,7 @@ export function createRuleExpander() {
       return super.increment_month();
     }
     expand_year_days(year) {
-      countStep();
+      countStep(4);
       return super.expand_year_days(year);
     }
   }
