@@ -13,6 +13,8 @@ export default function LongList({ banner, ...listProps }) {
       <View style={styles.list}>
         <FlashList
           renderScrollComponent={ScrollView}
+          // Without it a browser reports only the start and end of a scroll, and rows stay blank between.
+          scrollEventThrottle={16}
           contentContainerStyle={{ paddingBottom: SPACE.wide + bottom }}
           {...listProps}
         />

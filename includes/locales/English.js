@@ -398,7 +398,7 @@ export default {
   ctac: {
     elevation: 'Aerodrome elevation (ft)',
     temperature: 'Aerodrome temperature (°C)',
-    altitudes: 'Published altitudes (ft, apart by spaces)',
+    altitudes: 'Published altitudes (ft, separated by spaces)',
     calculate: 'Calculate',
     badList: 'Enter whole feet, such as 1500 3,000 4200.',
     below: '%{feet} ft is below the aerodrome. Enter altitudes above sea level.',

@@ -41,3 +41,19 @@ test('a schedule with months of history opens at today', async ({ app }) => {
   await app.tab('Schedule');
   await expect(app.text('Today')).toBeInViewport();
 });
+
+test('the schedule draws its rows while it is still scrolling', async ({ app, page }) => {
+  await app.link(eventsOf(sampleCalendar(NOW)));
+  await app.tab('Schedule');
+  // It rocks at the foot of the list, so that the scroll never comes to rest.
+  await app.text('Today').evaluate(row => {
+    let list = row;
+    while (window.getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    list.addEventListener('scroll', () => {
+      const isAtFoot = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+      list.scrollBy(0, isAtFoot ? -10 : 100);
+    });
+    list.scrollBy(0, 100);
+  });
+  await expect(page.getByText('Thu 25 Mar')).toBeVisible();
+});
