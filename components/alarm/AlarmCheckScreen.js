@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { testAlarm } from '../../includes/alarms/Queue';
 import { alarmStatus } from '../../includes/alarms/Status';
 import { t } from '../../includes/locales/Translate';
@@ -6,6 +7,7 @@ import { useActions, useCrew } from '../../includes/state/EngineContext';
 import {
   canRing,
   hasRealRoster,
+  isRosterMissing,
   isRosterStale,
   phoneZone,
   setRingTimes
@@ -50,9 +52,11 @@ function ReachCheck() {
 
 function RosterCheck({ onLink }) {
   const isLinked = useCrew(hasRealRoster);
+  const isMissing = useCrew(isRosterMissing);
   const isInTrouble = useCrew(state => isRosterStale(state) || state.syncFault !== null);
   const age = useCrew(state => describeAge(state.now - state.roster.lastSyncAt));
 
+  if (isMissing) return <Notice title={t('roster.missing')} lines={[t('roster.missingWhy')]} />;
   if (!isLinked) return <Notice title={t('roster.none')} action={t('roster.add')} onAction={onLink} />;
   return isInTrouble ? (
     <SyncNotice />
@@ -86,7 +90,14 @@ function TestAlarm() {
 }
 
 export default function AlarmCheckScreen({ navigation }) {
+  const { retryAndArm } = useActions();
   const isPhone = useCrew(state => state.isPhone);
+
+  // A check must show the device as it is now, not as the last arming found it.
+  useEffect(() => {
+    retryAndArm();
+  }, [retryAndArm]);
+
   return (
     <Page>
       <DeliveryCheck />

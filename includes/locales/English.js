@@ -90,6 +90,8 @@ export default {
     noDuty: 'No upcoming duty',
     noDutyUnlinked: 'Link your roster to see your next show-up and get its alarm.',
     noDutyLinked: 'New duties appear here when your roster lists them.',
+    missing: 'The roster is not loaded',
+    missingWhy: 'You may still have duties. Until it syncs, check your crew portal.',
     trimmed: 'The roster is too large to keep whole',
     trimmedWhy: 'The nearest entries are kept. Left out: %{omitted}.'
   },

@@ -83,6 +83,8 @@ export default {
     noDuty: '예정된 근무가 없습니다',
     noDutyUnlinked: '로스터를 연결하면 다음 쇼업을 보여 주고 알람을 맞춥니다.',
     noDutyLinked: '로스터에 새 근무가 올라오면 여기에 표시됩니다.',
+    missing: '로스터를 불러오지 못했습니다',
+    missingWhy: '예정된 근무가 있을 수 있습니다. 동기화될 때까지 크루 포털에서 확인하세요.',
     trimmed: '로스터가 커서 전부 저장하지 못했습니다',
     trimmedWhy: '가까운 일정부터 저장했고 %{omitted}개는 제외했습니다.'
   },

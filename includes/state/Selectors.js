@@ -2,6 +2,7 @@ import { dutyAlarm, listAlarms } from '../alarms/Queue';
 import { alarmStatus } from '../alarms/Status';
 import { DAY } from '../time/Units';
 import { UTC, zoneNamed } from '../time/Zones';
+import { isLocked } from './Records';
 import { SAMPLE } from './StoredFormats';
 
 export const isSample = state => state.roster.source === SAMPLE;
@@ -23,6 +24,10 @@ export function dutyAlarmStatus(state, duty) {
 }
 
 export const hasRealRoster = state => state.roster.source !== null && !isSample(state);
+
+/** There is a roster, but neither storage nor a sync has given it. */
+export const isRosterMissing = ({ roster, link, storageFaults }) =>
+  roster.source === null && (link !== null || isLocked(storageFaults, 'roster'));
 
 export const isRosterStale = state => hasRealRoster(state) && state.now - state.roster.lastSyncAt > DAY;
 

@@ -145,6 +145,28 @@ test('damaged data is reported, and replaced only on request', async () => {
   expect(phone.storage.items.get('crew.roster')).toContain('KE1201');
 });
 
+test('a damaged roster with no network is not taken for an empty one', async () => {
+  const phone = await openLinkedApp([JEJU]);
+  phone.storage.items.set('crew.roster', '{"vers');
+  phone.isOnline = false;
+  await reopenApp(phone);
+  expectText('The roster is not loaded');
+  expectNoText('No upcoming duty');
+  expectNoText('Replace saved data');
+
+  await tap(/Alarm check/);
+  expectText('Silent mode can mute alarms', 'The roster is not loaded');
+  expectNoText('No roster is linked');
+  expect(await phone.pendingTimes()).toEqual([kst('03-01 06:50')]);
+});
+
+test('the alarm check reads the phone again when it opens', async () => {
+  const phone = await openLinkedApp([JEJU]);
+  phone.notifier.setup.isSoundOff = true;
+  await tap(/Alarm check/);
+  expectText('Alarm sound is off');
+});
+
 test('an alarm abroad gives both times, and a tap opens its duty', async () => {
   const phone = await openLinkedApp([LOS_ANGELES_TRIP[1]]);
   jest.setSystemTime(kst('03-07 23:50') - 1000);
