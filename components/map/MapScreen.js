@@ -18,10 +18,9 @@ export default function MapScreen({ navigation, route }) {
   );
 
   // The tab itself always means the next flight.
-  useEffect(
-    () => navigation.addListener('blur', () => navigation.setParams({ dutyRef: undefined })),
-    [navigation]
-  );
+  useEffect(() => {
+    if (dutyRef) return navigation.addListener('blur', () => navigation.setParams({ dutyRef: undefined }));
+  }, [navigation, dutyRef]);
 
   return (
     <Page>

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { withAlarm, withoutSilentTitle, withShowUp, withSilentTitle } from '../roster/Choices';
 import { findByRef, refTo } from '../roster/DutyRefs';
 
@@ -10,7 +11,12 @@ export function createChoiceActions(store, commit) {
   };
 
   return {
-    changeSettings: change => commit({ settings: { ...store.getState().settings, ...change } }),
+    changeSettings(change) {
+      const { settings } = store.getState();
+      const changed = { ...settings, ...change };
+      // Leaving a field saves it, and a new object would redo the plan for nothing.
+      return commit({ settings: shallow(changed, settings) ? settings : changed });
+    },
     setAlarm: choose(withAlarm),
     setShowUp: choose(withShowUp),
     silenceTitle: choose(withSilentTitle),

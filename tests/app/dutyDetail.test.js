@@ -3,6 +3,7 @@ import {
   expectText,
   openDuty,
   openLinkedApp,
+  openTab,
   pickTime,
   reopenApp,
   setSwitch,
@@ -73,11 +74,17 @@ test('an assumed zone is named', async () => {
   expectText('Time zone assumed: Asia/Bangkok');
 });
 
-test('the map opens on the chosen flight', async () => {
+test('the map opens on the chosen flight, and its tab on the next one', async () => {
   await openLinkedApp(LOS_ANGELES_TRIP);
   await openDuty(/KE012/);
   await tap('Show on map');
   expect(
     screen.getByLabelText('Route map: Los Angeles International → Incheon International')
+  ).toBeOnTheScreen();
+
+  await openTab('Home');
+  await openTab('Map');
+  expect(
+    screen.getByLabelText('Route map: Incheon International → Los Angeles International')
   ).toBeOnTheScreen();
 });
