@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import { withAlarm, withoutSilentTitle, withShowUp, withSilentTitle } from '../roster/Choices';
 import { findByRef, refTo } from '../roster/DutyRefs';
 
@@ -11,12 +10,7 @@ export function createChoiceActions(store, commit) {
   };
 
   return {
-    changeSettings(change) {
-      const { settings } = store.getState();
-      const changed = { ...settings, ...change };
-      // Leaving a field saves it, and a new object would redo the plan for nothing.
-      return commit({ settings: shallow(changed, settings) ? settings : changed });
-    },
+    changeSettings: change => commit({ settings: { ...store.getState().settings, ...change } }),
     setAlarm: choose(withAlarm),
     setShowUp: choose(withShowUp),
     silenceTitle: choose(withSilentTitle),

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { planRoster } from '../roster/PlanRoster';
 import { FORMATS } from './StoredFormats';
 
@@ -34,7 +35,7 @@ export function createCrewStore({ notifier }) {
       const next = { ...state, ...change };
       const isPlanStale =
         next.roster.entries !== state.roster.entries ||
-        next.settings !== state.settings ||
+        !shallow(next.settings, state.settings) ||
         next.choices !== state.choices;
       return isPlanStale ? { ...change, plan: planOf(next) } : change;
     });
