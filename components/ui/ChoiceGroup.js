@@ -6,7 +6,7 @@ import { RADIUS, SPACE, TOUCH_SIZE } from './Tokens';
 import Touchable from './Touchable';
 
 /** One of a few. Unlike segmented buttons, the choices wrap instead of clipping their words. */
-export default function ChoiceGroup({ label, options, describe = String, value, onChange }) {
+export default function ChoiceGroup({ label, options, describe, value, onChange }) {
   const { colors } = useTheme();
   const chosen = { backgroundColor: colors.secondaryContainer, borderColor: colors.primary };
   return (

@@ -5,6 +5,7 @@ const STEPS = 64;
 const TILE_SIZE = 512;
 const MAX_ZOOM = 7;
 const MAX_LATITUDE = 85;
+const PADDING = 48;
 
 function greatCircle(from, to) {
   const distance = getDistance(from, to);
@@ -52,13 +53,13 @@ const toMercator = lat => Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Mat
 const fromMercator = y => (Math.atan(Math.sinh(y * 2 * Math.PI)) * 180) / Math.PI;
 
 /** The Mercator view that holds a line. Mapbox's own bounds go the wrong way across the date line. */
-export function cameraFor(line, { width, height }, padding = 48) {
+export function cameraFor(line, { width, height }) {
   const extent = values => [Math.min(...values), Math.max(...values)];
   const [west, east] = extent(line.map(point => point[0]));
   const [south, north] = extent(line.map(point => toMercator(point[1])));
   const worldSize = Math.min(
-    ((width - 2 * padding) * 360) / (east - west),
-    (height - 2 * padding) / (north - south),
+    ((width - 2 * PADDING) * 360) / (east - west),
+    (height - 2 * PADDING) / (north - south),
     TILE_SIZE * 2 ** MAX_ZOOM
   );
   return {

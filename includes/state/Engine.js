@@ -78,7 +78,6 @@ export function createEngine(device) {
   return {
     store,
     actions,
-    loaded,
     handleResponse,
     refreshInBackground: () => refresh({ unlessFresh: true }),
 

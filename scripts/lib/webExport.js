@@ -1,11 +1,11 @@
 import serveFiles from 'serve-handler';
 import { listen } from '../../tests/support/feedServer.js';
 
-/** Serves a web export on loopback. Its files have hashed names, so a browser may keep them. */
-export const serveExport = (folder = 'dist/web') =>
+/** Serves the web export on loopback. Its files have hashed names, so a browser may keep them. */
+export const serveExport = () =>
   listen((request, response) =>
     serveFiles(request, response, {
-      public: folder,
+      public: 'dist/web',
       headers: [
         {
           source: '{_expo,assets}/**',
