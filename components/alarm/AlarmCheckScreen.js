@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { testAlarm } from '../../includes/alarms/Queue';
 import { alarmStatus } from '../../includes/alarms/Status';
 import { t } from '../../includes/locales/Translate';
-import { describeAge, describeMoment } from '../../includes/locales/Wording';
+import { describeLastSync, describeMoment } from '../../includes/locales/Wording';
 import { useActions, useCrew } from '../../includes/state/EngineContext';
 import {
   canRing,
@@ -54,15 +54,11 @@ function RosterCheck({ onLink }) {
   const isLinked = useCrew(hasRealRoster);
   const isMissing = useCrew(isRosterMissing);
   const isInTrouble = useCrew(state => isRosterStale(state) || state.syncFault !== null);
-  const age = useCrew(state => describeAge(state.now - state.roster.lastSyncAt));
+  const lastSync = useCrew(describeLastSync);
 
   if (isMissing) return <Notice title={t('roster.missing')} lines={[t('roster.missingWhy')]} />;
   if (!isLinked) return <Notice title={t('roster.none')} action={t('roster.add')} onAction={onLink} />;
-  return isInTrouble ? (
-    <SyncNotice />
-  ) : (
-    <Notice tone="good" title={t('check.fresh')} lines={[t('sync.updated', { age })]} />
-  );
+  return isInTrouble ? <SyncNotice /> : <Notice tone="good" title={t('check.fresh')} lines={[lastSync]} />;
 }
 
 function TestAlarm() {

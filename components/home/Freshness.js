@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { t } from '../../includes/locales/Translate';
-import { describeAge } from '../../includes/locales/Wording';
+import { describeLastSync } from '../../includes/locales/Wording';
 import { useActions, useCrew } from '../../includes/state/EngineContext';
 import { isRosterStale, isSample } from '../../includes/state/Selectors';
 import Cluster from '../ui/Cluster';
@@ -18,9 +18,7 @@ export default function Freshness() {
   const isLinked = useCrew(state => state.link !== null);
   const isSyncing = useCrew(state => state.isSyncing);
   const isDoubtful = useCrew(state => state.syncFault !== null || isRosterStale(state));
-  const words = useCrew(({ roster, now }) =>
-    roster.lastSyncAt ? t('sync.updated', { age: describeAge(now - roster.lastSyncAt) }) : t('sync.never')
-  );
+  const words = useCrew(describeLastSync) ?? t('sync.never');
 
   if (showsSample) {
     return (

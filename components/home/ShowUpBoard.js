@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { localZone } from '../../includes/airports/Airports';
+import { localDay } from '../../includes/airports/Airports';
 import { t } from '../../includes/locales/Translate';
 import { describeClock, dutyName, localAndKorean } from '../../includes/locales/Wording';
 import { useCrew } from '../../includes/state/EngineContext';
 import { dutyAlarmStatus } from '../../includes/state/Selectors';
 import { formatDuration } from '../../includes/time/Formats';
-import { dayNumber } from '../../includes/time/Zones';
 import DutyAlarmTag from '../alarm/DutyAlarmTag';
 import DutyWarnings from '../roster/DutyWarnings';
 import TwoZones from '../roster/TwoZones';
@@ -44,7 +43,7 @@ export default function ShowUpBoard({ duty }) {
         </Hint>
         <Countdown target={showUpUtc} />
       </View>
-      <TwoZones instant={showUpUtc} iata={depIata} listedDay={dayNumber(showUpUtc, localZone(depIata))} />
+      <TwoZones instant={showUpUtc} iata={depIata} listedDay={localDay(showUpUtc, depIata)} />
       <Cluster justify="center">
         <DutyAlarmTag duty={duty} isLarge />
       </Cluster>

@@ -1,8 +1,7 @@
 import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
-import { localZone } from '../../includes/airports/Airports';
+import { localDay } from '../../includes/airports/Airports';
 import { t } from '../../includes/locales/Translate';
-import { dayNumber } from '../../includes/time/Zones';
 import Heading from '../ui/Heading';
 import Hint from '../ui/Hint';
 import Panel from '../ui/Panel';
@@ -11,7 +10,7 @@ import TwoZones from './TwoZones';
 /** Day marks count from the local date of departure. */
 export default function DutyTimes({ duty }) {
   const isFlight = duty.type === 'flight';
-  const listedDay = dayNumber(duty.depUtc, localZone(duty.depIata));
+  const listedDay = localDay(duty.depUtc, duty.depIata);
   const moments = [
     duty.showUpUtc !== null && ['showUp', duty.showUpUtc, duty.depIata],
     [isFlight ? 'departure' : 'start', duty.depUtc, duty.depIata],

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Text, useTheme } from 'react-native-paper';
 import { t } from '../../includes/locales/Translate';
-import { describeAge } from '../../includes/locales/Wording';
+import { describeLastSync } from '../../includes/locales/Wording';
 import { isEncrypted, maskAddress } from '../../includes/roster/Address';
 import { useActions, useCrew } from '../../includes/state/EngineContext';
 import { hasRealRoster, isSample } from '../../includes/state/Selectors';
@@ -42,14 +42,14 @@ function RemoveRoster() {
 function LinkedRoster({ address }) {
   const { sync } = useActions();
   const isSyncing = useCrew(state => state.isSyncing);
-  const age = useCrew(({ roster, now }) => roster.lastSyncAt && describeAge(now - roster.lastSyncAt));
+  const lastSync = useCrew(describeLastSync);
   return (
     <>
       <Text variant="bodyLarge">{maskAddress(address)}</Text>
       {!isEncrypted(address) && (
         <Notice icon="lock-open-outline" title={t('roster.plainHttp')} lines={[t('roster.plainHttpWhy')]} />
       )}
-      {age && <Hint>{t('sync.updated', { age })}</Hint>}
+      {lastSync && <Hint>{lastSync}</Hint>}
       <TapButton icon="sync" disabled={isSyncing} onPress={sync}>
         {t(isSyncing ? 'sync.running' : 'sync.now')}
       </TapButton>

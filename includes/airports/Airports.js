@@ -1,7 +1,7 @@
 // The table is searched as text, so that launch builds nothing for the airports a roster never visits.
 import TABLE from '../generated/AirportZones.js';
 import { memoize } from '../Memoize.js';
-import { SEOUL, zoneNamed } from '../time/Zones.js';
+import { dayNumber, SEOUL, zoneNamed } from '../time/Zones.js';
 
 const KOREAN = new Set(TABLE.korean);
 
@@ -20,3 +20,5 @@ export const airportZone = memoize(iata => (isKnownAirport(iata) ? zoneNamed(zon
 
 /** The zone in which times at an airport are shown and typed. */
 export const localZone = iata => airportZone(iata) ?? SEOUL;
+
+export const localDay = (instant, iata) => dayNumber(instant, localZone(iata));

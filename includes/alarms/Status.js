@@ -13,11 +13,15 @@ export const findRinging = (alarms, now) =>
       (isLate || now - ringTime(fireAt, answer) < RINGING_SPAN)
   ) ?? null;
 
+export const allowsRinging = ({ permission, isChannelBlocked }) =>
+  permission === 'granted' && !isChannelBlocked;
+
 /**
  * What can honestly be said of an alarm, as { name, at }. "set" and "snoozed" mean that the last arming
  * run scheduled it and read it back.
  */
-export function alarmStatus({ key, fireAt, answer, isLate }, { permission, isChannelBlocked, rings }, now) {
+export function alarmStatus({ key, fireAt, answer, isLate }, arming, now) {
+  const { permission, rings } = arming;
   const state = alarmState(fireAt, answer, now);
   const at = ringTime(fireAt, answer);
   const ring = rings.get(ringId(state === 'snoozed' ? 'snooze' : 'alarm', key));
@@ -25,7 +29,7 @@ export function alarmStatus({ key, fireAt, answer, isLate }, { permission, isCha
   if (state === 'dismissed') return { name: 'dismissed', at };
   if (state === 'firing') return { name: isLate ? 'late' : 'due', at };
   if (permission === null) return { name: 'setting', at };
-  if (permission !== 'granted' || isChannelBlocked) return { name: 'blocked', at };
+  if (!allowsRinging(arming)) return { name: 'blocked', at };
   if (ring?.fireAt === at)
     return { name: !ring.isSet ? 'failed' : state === 'snoozed' ? 'snoozed' : 'set', at };
 

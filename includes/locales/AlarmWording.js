@@ -1,10 +1,9 @@
 // Words for alarms, their sums and their changes.
 import { ringTime } from '../alarms/Answers.js';
-import { localZone } from '../airports/Airports.js';
+import { localDay, localZone } from '../airports/Airports.js';
 import { offsetFor } from '../roster/ShowUp.js';
 import { formatMarkedClock } from '../time/Formats.js';
 import { MINUTE } from '../time/Units.js';
-import { dayNumber } from '../time/Zones.js';
 import { t } from './Translate.js';
 import { describeMoment, dutyName, localAndKorean, zuluClock } from './Wording.js';
 
@@ -43,8 +42,8 @@ export const changesMessage = changes => ({
 
 /** A duty's arithmetic in its airport's time, and a note for each term that needs one. */
 export function describeSum(duty, settings) {
-  const zone = localZone(duty.depIata);
-  const clock = instant => formatMarkedClock(instant, zone, dayNumber(duty.depUtc, zone));
+  const listedDay = localDay(duty.depUtc, duty.depIata);
+  const clock = instant => formatMarkedClock(instant, localZone(duty.depIata), listedDay);
   const offset = offsetFor(duty, settings);
   const terms = {
     departure: clock(duty.depUtc),

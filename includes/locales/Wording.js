@@ -1,5 +1,5 @@
 // Words for dates, duties and faults. Day and month names are ours, since Intl's differ by platform.
-import { localZone } from '../airports/Airports.js';
+import { localDay, localZone } from '../airports/Airports.js';
 import { timeOnGround } from '../roster/Chains.js';
 import { formatClock, formatDuration, formatMarkedClock } from '../time/Formats.js';
 import { DAY, HOUR, MINUTE } from '../time/Units.js';
@@ -22,7 +22,7 @@ export const describeDate = (instant, zone, pattern) => describeDay(dayNumber(in
 export const zoneLabel = iata => (localZone(iata) === SEOUL ? 'KST' : iata);
 
 /** "09:10 SEA", with a day mark when it is not on `listedDay`. */
-export const describeClock = (instant, iata, listedDay = dayNumber(instant, localZone(iata))) =>
+export const describeClock = (instant, iata, listedDay = localDay(instant, iata)) =>
   `${formatMarkedClock(instant, localZone(iata), listedDay)} ${zoneLabel(iata)}`;
 
 function describeSpan({ depUtc, depIata, arrUtc, arrIata }, listedDay) {
@@ -31,7 +31,7 @@ function describeSpan({ depUtc, depIata, arrUtc, arrIata }, listedDay) {
 }
 
 /** A duty's start and end, with a second line in Korean time when a clock at either end differs from Korea's. */
-export function describeBothSpans(duty, listedDay = dayNumber(duty.depUtc, localZone(duty.depIata))) {
+export function describeBothSpans(duty, listedDay = localDay(duty.depUtc, duty.depIata)) {
   const { depUtc, arrUtc, depIata, arrIata } = duty;
   const isAbroad = [depIata, arrIata].some(
     iata => localZone(iata).offsetAt(depUtc) !== SEOUL.offsetAt(depUtc)
@@ -56,15 +56,19 @@ export const zuluMoment = instant => `${describeDate(instant, UTC)} ${zuluClock(
 /** "09:10 SEA · 02:10 +1 KST", or "07:50 KST" in Korea. */
 export function localAndKorean(instant, iata) {
   if (localZone(iata) === SEOUL) return describeClock(instant, iata);
-  return `${describeClock(instant, iata)} · ${describeClock(instant, null, dayNumber(instant, localZone(iata)))}`;
+  return `${describeClock(instant, iata)} · ${describeClock(instant, null, localDay(instant, iata))}`;
 }
 
-export function describeAge(span) {
+function describeAge(span) {
   if (span < MINUTE) return t('age.now');
   if (span < HOUR) return t('age.minutes', { count: Math.floor(span / MINUTE) });
   if (span < 2 * DAY) return t('age.hours', { count: Math.floor(span / HOUR) });
   return t('age.days', { count: Math.floor(span / DAY) });
 }
+
+/** How long ago the roster was synced, or null if it never was. */
+export const describeLastSync = ({ roster, now }) =>
+  roster.lastSyncAt ? t('sync.updated', { age: describeAge(now - roster.lastSyncAt) }) : null;
 
 export const describeRoute = route => route.join(' → ');
 

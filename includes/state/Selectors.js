@@ -1,5 +1,5 @@
 import { dutyAlarm, listAlarms } from '../alarms/Queue';
-import { alarmStatus } from '../alarms/Status';
+import { alarmStatus, allowsRinging } from '../alarms/Status';
 import { DAY } from '../time/Units';
 import { UTC, zoneNamed } from '../time/Zones';
 import { isLocked } from './Records';
@@ -37,6 +37,6 @@ export const failedRingCount = ({ arming }) =>
 export const setRingTimes = ({ arming }) =>
   [...arming.rings.values()].filter(ring => ring.isSet).map(ring => ring.fireAt);
 
-export const canRing = ({ arming }) => arming.permission === 'granted' && !arming.isChannelBlocked;
+export const canRing = ({ arming }) => allowsRinging(arming);
 
 export const phoneZone = state => zoneNamed(state.phoneZoneName) ?? UTC;
